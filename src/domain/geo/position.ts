@@ -1,0 +1,2 @@
+/** WGS84 coordinates in decimal degrees. */
+export type Position = { lat: number; lng: number };
