@@ -22,3 +22,8 @@ export function subtractDays(date: CalendarDate, dayCount: number): CalendarDate
 export function countDaysBetween(earlierDate: CalendarDate, laterDate: CalendarDate): number {
   return dayjs(toLocalNoon(laterDate)).diff(toLocalNoon(earlierDate), "day");
 }
+
+/** `YYYY-MM`. */
+export function getYearMonth(date: CalendarDate): string {
+  return date.slice(0, 7);
+}

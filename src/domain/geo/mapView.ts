@@ -26,8 +26,8 @@ export type MapViewProps = {
   polyline?: { path: Position[]; color: string };
   /** False for a mini map, which takes no touches. */
   isInteractive: boolean;
-  /** Points covered by overlays; the map keeps its centre and its attribution clear of them. */
-  padding?: { top: number; bottom: number };
+  /** Points covered by an overlay. The map centres itself in the area below. */
+  topPadding?: number;
   onPress?: () => void;
   ref?: Ref<MapViewHandle>;
 };

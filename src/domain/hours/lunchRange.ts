@@ -1,6 +1,7 @@
 const ALL_DAY_THRESHOLD_MINUTE = 17 * 60;
 
-export const DAYS_OF_WEEK = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"] as const;
+export const WEEKDAYS = ["mon", "tue", "wed", "thu", "fri"] as const;
+export const DAYS_OF_WEEK = [...WEEKDAYS, "sat", "sun"] as const;
 
 export type DayOfWeek = (typeof DAYS_OF_WEEK)[number];
 
@@ -15,6 +16,10 @@ export type WeeklyHours = {
   /** What applies when a public holiday falls on that day of the week. */
   holidays: Record<DayOfWeek, DayLunch>;
 };
+
+export function getLunchEndMinute(range: LunchRange): number {
+  return range.lastOrderMinute ?? range.endMinute;
+}
 
 /** True if the range runs past 17:00, and so does not say when the lunch menu ends. */
 export function isAllDayRange(range: LunchRange): boolean {
