@@ -56,6 +56,7 @@ export type DatePickerProps = {
   accentColor: string;
   /** Wraps a calendar that has no system dialog of its own. */
   renderDialog: (calendar: ReactNode) => ReactNode;
+  /** May be called several times before `onDismiss`. */
   onSelect: (date: CalendarDate) => void;
   onDismiss: () => void;
 };
