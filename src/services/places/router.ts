@@ -1,5 +1,6 @@
+import type { Walk } from "@/domain/geo/distance";
 import type { Position } from "@/domain/geo/position";
 
-export type WalkingRoute = { path: Position[]; distanceM: number; walkMin: number };
+export type WalkingRoute = Walk & { path: Position[] };
 
 export type Router = { walk: (from: Position, to: Position) => Promise<WalkingRoute> };

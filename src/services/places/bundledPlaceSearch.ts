@@ -1,0 +1,79 @@
+import { calculateDistanceM } from "@/domain/geo/distance";
+import type { Place } from "@/domain/geo/place";
+import type { Position } from "@/domain/geo/position";
+import { groupByKey } from "@/lib/arrays";
+
+import { buildPlaceIndex, findPlaces, type PlaceIndex } from "./placeIndex";
+import { buildPhoneticKey, buildWrittenKey, containsKanji, normalizePlaceText } from "./placeKeys";
+import type { PlaceSearch } from "./placeSearch";
+
+const MAX_SUGGESTION_COUNT = 30;
+const MAX_QUERY_LENGTH = 100;
+const NEARBY_DISTANCE_M = 50_000;
+const STATION_SUFFIX_PATTERN = /(?:駅|えき|eki|sta(?:t|ti|tio|tion)?|stn)$/;
+const TOWN_AFFIX_PATTERN = /^(?:北海道|東京都|京都府|大阪府|.{2,3}県)|(?:city|ward|town|village)$/;
+
+type MatchType = "exact" | "prefix" | "substring";
+
+type Lookup = { text: string; matchType: MatchType; kind?: Place["kind"] };
+
+/** In ranking order. The text is tried with and without its suffix, because 植木 is "ueki". */
+function listLookups(text: string): Lookup[] {
+  const exact: Lookup = { text, matchType: "exact" };
+  const partial: Lookup[] = [
+    { text, matchType: "prefix" },
+    { text, matchType: "substring" },
+  ];
+
+  const kind = STATION_SUFFIX_PATTERN.test(text) ? "station" : "town";
+  const stem = text.replace(kind === "station" ? STATION_SUFFIX_PATTERN : TOWN_AFFIX_PATTERN, "");
+  if (stem === text || /^[a-z]?$/.test(stem)) return [exact, ...partial];
+
+  const toStemLookup = (lookup: Lookup): Lookup => ({ ...lookup, text: stem, kind });
+  return [toStemLookup(exact), exact, ...partial, ...partial.map(toStemLookup)];
+}
+
+function runLookup(index: PlaceIndex, { text, matchType, kind }: Lookup): Place[] {
+  const keys = new Set([buildWrittenKey(text), containsKanji(text) ? "" : buildPhoneticKey(text)]);
+  const patterns = [...keys]
+    .filter(Boolean)
+    .map((key) => ({ exact: ` ${key} `, prefix: ` ${key}`, substring: key })[matchType]);
+  const places = findPlaces(index, patterns);
+  return kind ? places.filter((place) => place.kind === kind) : places;
+}
+
+function moveNearbyFirst(places: Place[], userPosition: Position | undefined): Place[] {
+  if (!userPosition) return places;
+  const byIsNearby = groupByKey(
+    places,
+    (place) => calculateDistanceM(userPosition, place) <= NEARBY_DISTANCE_M,
+  );
+  return [...(byIsNearby.get(true) ?? []), ...(byIsNearby.get(false) ?? [])];
+}
+
+export function createBundledPlaceSearch(): PlaceSearch {
+  let index: PlaceIndex | null = null;
+
+  function getIndex(): PlaceIndex {
+    // Required here and not imported, so that the data is not evaluated at launch.
+    index ??= buildPlaceIndex(require("./data/stations.json"), require("./data/towns.json"));
+    return index;
+  }
+
+  return {
+    async preloadIndex() {
+      getIndex();
+    },
+
+    async suggest(text, userPosition) {
+      const suggestions = new Set<Place>();
+      for (const lookup of listLookups(normalizePlaceText(text.slice(0, MAX_QUERY_LENGTH)))) {
+        for (const place of moveNearbyFirst(runLookup(getIndex(), lookup), userPosition)) {
+          suggestions.add(place);
+          if (suggestions.size === MAX_SUGGESTION_COUNT) return [...suggestions];
+        }
+      }
+      return [...suggestions];
+    },
+  };
+}
