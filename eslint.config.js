@@ -62,6 +62,8 @@ module.exports = defineConfig([
     settings: { "import/resolver": { typescript: { project: "./tsconfig.json" } } },
     rules: {
       eqeqeq: "error",
+      // tsc checks both of these, without false reports on re-exported enums and CommonJS modules.
+      "import/namespace": "off",
       "import/no-named-as-default-member": "off",
       "import/no-restricted-paths": ["error", { zones: importZones }],
       "import/order": [
@@ -91,5 +93,8 @@ module.exports = defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
     },
   },
-  { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  {
+    files: ["**/*.js"],
+    languageOptions: { globals: { __dirname: "readonly", __filename: "readonly" } },
+  },
 ]);
