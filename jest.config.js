@@ -1,6 +1,7 @@
 const SCRIPT_PATTERN = "\\.[jt]sx?$";
 const APP_SOURCE_PATTERN = `^${__dirname}/(app|src)/.+\\.tsx?$`;
 const SOURCE_ALIAS = { "^@/(.*)$": "<rootDir>/src/$1" };
+const LOGGING_SETUP_FILE = "<rootDir>/test/support/setupLogging.ts";
 const NATIVE_TEST_DIRECTORIES = ["acceptance", "features", "ui", "services/device"];
 
 function createNativeProject(platform) {
@@ -14,7 +15,8 @@ function createNativeProject(platform) {
     displayName: platform,
     testMatch: NATIVE_TEST_DIRECTORIES.map((name) => `<rootDir>/test/${name}/**/*.test.ts?(x)`),
     testEnvironment: "<rootDir>/test/support/nativeEnvironment.js",
-    setupFilesAfterEnv: ["<rootDir>/test/support/setupNative.ts"],
+    clearMocks: true,
+    setupFilesAfterEnv: [LOGGING_SETUP_FILE, "<rootDir>/test/support/setupNative.ts"],
     resolver: "react-native-reanimated/jest/resolver",
     moduleNameMapper: { ...preset.moduleNameMapper, ...SOURCE_ALIAS },
     transform: {
@@ -31,6 +33,8 @@ const nodeProject = {
   displayName: "node",
   testMatch: ["<rootDir>/test/**/*.test.ts"],
   testPathIgnorePatterns: NATIVE_TEST_DIRECTORIES.map((name) => `<rootDir>/test/${name}/`),
+  clearMocks: true,
+  setupFilesAfterEnv: [LOGGING_SETUP_FILE],
   moduleNameMapper: SOURCE_ALIAS,
   transform: {
     [SCRIPT_PATTERN]: ["babel-jest", { configFile: false, presets: ["babel-preset-expo"] }],

@@ -16,6 +16,11 @@ const FIRST_LAUNCH = {
   reminder: { permissionStatus: "undetermined" },
 } satisfies Scenario;
 
+const DENSE_AREA = {
+  server: { shops: buildDenseShops(900) },
+  settings: { maxResults: 100 },
+} satisfies Scenario;
+
 function rejectAsOffline(): Promise<never> {
   return Promise.reject(new Error("offline"));
 }
@@ -45,6 +50,7 @@ export const SCENARIOS = {
 
   loading: { server: { modes: { A: "stalled", B: "stalled" } } },
   "slow-source": { server: { modes: { B: "slow" } } },
+  "stalled-source": { server: { modes: { B: "stalled" } } },
   "one-source-failed": { server: { modes: { B: "refusing" } } },
   "all-sources-failed": { server: { modes: { A: "refusing", B: "refusing" } } },
   "refresh-failed": {
@@ -58,7 +64,7 @@ export const SCENARIOS = {
   },
   "no-keys": { server: { modes: { A: "noKey", B: "noKey" } } },
   "hot-pepper-only": { server: { modes: { B: "noKey" } } },
-  "dense-area": { server: { shops: buildDenseShops(900) }, settings: { maxResults: 100 } },
+  "dense-area": DENSE_AREA,
   photos: {
     server: {
       shops: SAMPLE_SHOPS.map((shop) => ({
@@ -75,7 +81,7 @@ export const SCENARIOS = {
   "offline-no-cache": { isOffline: true },
 
   diary: { recordCount: 74 },
-  "ten-year-diary": { recordCount: 2500 },
+  "ten-year-diary": { ...DENSE_AREA, recordCount: 2500 },
   "no-picks": { server: { shops: SAMPLE_SHOPS.slice(0, 1) }, recordCount: 1 },
   "unlisted-shops": {
     server: { modes: { A: "empty", B: "empty" } },

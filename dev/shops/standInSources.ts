@@ -43,7 +43,10 @@ function waitUnlessAborted(durationMs: number, signal: RequestInit["signal"]): P
   });
 }
 
-function getShopPosition({ distanceM, bearingRadians }: StandInShop, origin: Position): Position {
+export function getShopPosition(
+  { distanceM, bearingRadians }: StandInShop,
+  origin: Position,
+): Position {
   return offsetPosition(
     origin,
     distanceM * Math.cos(bearingRadians),
