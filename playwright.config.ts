@@ -23,6 +23,7 @@ export default defineConfig({
   projects: [
     { name: "e2e", testDir: "test/e2e" },
     { name: "screenshots", testDir: "test/screenshots" },
+    { name: "benchmarks", testDir: "benchmarks", workers: 1 },
   ],
   use: {
     baseURL: `http://127.0.0.1:${PORT}`,

@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import AppFrame from "@/features/shell/AppFrame";
+import { useReminderTaps } from "@/features/shell/hooks/useReminderTaps";
 import { usePermissionStore, useSettingsStore } from "@/providers/storeHooks";
 
 export { default as ErrorBoundary } from "@/features/shell/CrashScreen";
@@ -12,6 +13,7 @@ export default function RootNavigator(): ReactNode {
   const hasLocation = usePermissionStore((state) => state.location.status === "granted");
   const wasPromptShown = useSettingsStore((state) => state.settings.notifPromptShown);
   const hasPassedGate = hasLocation && wasPromptShown;
+  useReminderTaps({ hasPassedGate });
 
   return (
     <AppFrame>

@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useReminderTaps } from "@/features/shell/hooks/useReminderTaps";
 import Icon from "@/ui/Icon";
 import { useThemeColors } from "@/ui/theme/useThemeColors";
 
@@ -20,7 +19,6 @@ export default function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
-  useReminderTaps();
 
   return (
     <Tabs

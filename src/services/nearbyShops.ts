@@ -2,7 +2,7 @@ import type { Origin } from "@/domain/geo/origin";
 import type { SourceId } from "@/domain/shop/shop";
 import { logError } from "@/lib/logError";
 
-import type { Services } from "./services";
+import type { ShopServices } from "./services";
 import {
   buildCacheKey,
   type CacheEntry,
@@ -27,7 +27,7 @@ export type NearbyRequest = {
  * a stationary phone often rounds to another one. An unreadable cache counts as a miss.
  */
 export async function readCachedShops(
-  { database, clock }: Services,
+  { database, clock }: ShopServices,
   { origin, rangeM, sourceIds, isOffline }: NearbyRequest,
 ): Promise<CacheEntry[]> {
   try {
@@ -48,7 +48,7 @@ export async function readCachedShops(
 
 /** Does not wait for the cache write, and skips it once `signal` has aborted. */
 export async function fetchAndCacheShops(
-  { shopSources, database, clock }: Services,
+  { shopSources, database, clock }: ShopServices,
   { sourceId, origin, rangeM }: Pick<CacheEntry, "sourceId" | "origin" | "rangeM">,
   signal: AbortSignal,
 ): Promise<CacheEntry> {

@@ -79,3 +79,6 @@ export type Services = {
   MapView: ComponentType<MapViewProps> | null;
   DatePicker: ComponentType<DatePickerProps>;
 };
+
+/** The services that loading shops needs. */
+export type ShopServices = Pick<Services, "shopSources" | "database" | "clock">;

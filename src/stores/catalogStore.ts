@@ -13,7 +13,7 @@ import {
 } from "@/domain/shop/shopCatalog";
 import type { ShopAliases } from "@/domain/shop/shopId";
 import { logError } from "@/lib/logError";
-import type { Services } from "@/services/services";
+import type { ShopServices } from "@/services/services";
 import { fetchFromSources } from "@/services/shopSources/fetchFromSources";
 import {
   readAliases,
@@ -38,7 +38,7 @@ export function createCatalogStore({
   database,
   shopSources,
   clock,
-}: Services): StoreApi<CatalogState> {
+}: ShopServices): StoreApi<CatalogState> {
   let controller = new AbortController();
 
   async function refetchSnapshots(

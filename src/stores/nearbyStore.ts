@@ -5,7 +5,7 @@ import type { Origin } from "@/domain/geo/origin";
 import type { Shop, SourceId } from "@/domain/shop/shop";
 import { removeDuplicates } from "@/lib/arrays";
 import { fetchAndCacheShops, readCachedShops, type NearbyRequest } from "@/services/nearbyShops";
-import type { Services } from "@/services/services";
+import type { ShopServices } from "@/services/services";
 import { fetchFromSources } from "@/services/shopSources/fetchFromSources";
 import { type CacheEntry, isCacheEntryFresh } from "@/services/storage/shopCache";
 
@@ -35,7 +35,7 @@ export type NearbyState = {
 };
 
 export function createNearbyStore(
-  services: Services,
+  services: ShopServices,
   registerShops: (sourceShops: Shop[]) => Shop[],
 ): StoreApi<NearbyState> {
   let controller = new AbortController();

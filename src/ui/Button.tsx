@@ -28,6 +28,7 @@ export default function Button({
   return (
     <Pressable
       role="button"
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={onPress}

@@ -24,7 +24,7 @@ export default function Chip({
   return (
     <Pressable
       role={isSelected === undefined ? "button" : "radio"}
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? label}
       aria-checked={isSelected}
       onPress={onPress}
       className="max-w-72 py-1 active:opacity-60"

@@ -23,7 +23,7 @@ export default function TextButton({
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? label}
       onPress={onPress}
       className="min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 active:opacity-60"
     >

@@ -39,9 +39,10 @@ export function buildPickPages(context: PickContext): ScoredShop[][] {
     (isSkipped ? closedShops : qualifiedShops).push(scoredShop);
   }
 
-  const topShops = qualifiedShops.slice(0, PICKS_PER_PAGE);
+  // A closed shop gets a card only if fewer than three others qualify.
+  const topShops = [...qualifiedShops, ...closedShops].slice(0, PICKS_PER_PAGE);
   const otherShops = qualifiedShops
     .slice(PICKS_PER_PAGE)
     .sort((first, second) => getDiscoveryRank(first, context) - getDiscoveryRank(second, context));
-  return splitIntoChunks([...topShops, ...otherShops, ...closedShops], PICKS_PER_PAGE);
+  return splitIntoChunks([...topShops, ...otherShops], PICKS_PER_PAGE);
 }

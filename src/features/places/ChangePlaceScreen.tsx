@@ -75,6 +75,7 @@ export default function ChangePlaceScreen(): ReactNode {
           <>
             <Pressable
               role="button"
+              aria-label={t("places.useCurrentLocation")}
               onPress={chooseCurrentLocation}
               className="flex-row items-center gap-3 px-4 py-2.5 active:bg-surface-muted"
             >

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
 import PressableRow, { type RowContent } from "./PressableRow";
-import AppText from "../AppText";
 import Icon from "../Icon";
 import { useThemeColors } from "../theme/useThemeColors";
 
@@ -12,16 +11,10 @@ type Props = RowContent & {
   onPress: () => void;
   /** Omitted if the row acts in place. */
   destination?: keyof typeof DESTINATION_ICONS;
-  value?: string;
   isBusy?: boolean;
 };
 
-export default function ActionRow({
-  destination,
-  value,
-  isBusy = false,
-  ...rowProps
-}: Props): ReactNode {
+export default function ActionRow({ destination, isBusy = false, ...rowProps }: Props): ReactNode {
   const colors = useThemeColors();
 
   return (
@@ -30,7 +23,6 @@ export default function ActionRow({
       aria-busy={isBusy}
       {...rowProps}
     >
-      {value !== undefined && <AppText color="foreground-muted">{value}</AppText>}
       {isBusy && <ActivityIndicator color={colors.accent} />}
       {destination && (
         <Icon name={DESTINATION_ICONS[destination]} size={18} color="foreground-muted" />

@@ -8,6 +8,7 @@ export type RowContent = {
   icon: IconName;
   label: string;
   description?: string;
+  value?: string;
   isDestructive?: boolean;
 };
 
@@ -18,12 +19,14 @@ export default function PressableRow({
   icon,
   label,
   description,
+  value,
   isDestructive,
   children,
   ...pressableProps
 }: Props): ReactNode {
   return (
     <Pressable
+      aria-label={[label, description, value].filter(Boolean).join(", ")}
       className="min-h-[52px] flex-row items-center gap-3 px-3.5 py-2.5 active:bg-surface-muted"
       {...pressableProps}
     >
@@ -38,6 +41,7 @@ export default function PressableRow({
           </AppText>
         )}
       </View>
+      {value !== undefined && <AppText color="foreground-muted">{value}</AppText>}
       {children}
     </Pressable>
   );

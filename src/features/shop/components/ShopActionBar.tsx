@@ -45,6 +45,7 @@ export default function ShopActionBar({ shopId }: Props): ReactNode {
           </Pressable>
           <Pressable
             role="button"
+            aria-label={t("route.title")}
             onPress={() => openShopRoute(shopId)}
             className={ICON_ACTION_CLASS_NAME}
           >

@@ -45,6 +45,7 @@ export default function ShopOverview({ shop, isUnlisted }: ShopSnapshot): ReactN
       {couponUrl !== null && (
         <Pressable
           role="link"
+          aria-label={t("detail.coupons")}
           onPress={() => openWebPage(couponUrl)}
           className="min-h-12 flex-row items-center gap-2.5 rounded-xl bg-accent-soft px-3.5 py-2 active:opacity-60"
         >

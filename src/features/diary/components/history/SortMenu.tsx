@@ -22,6 +22,8 @@ export default function SortMenu(): ReactNode {
   const setSortOrder = useHistoryViewStore((state) => state.setSortOrder);
   const [isOpen, setIsOpen] = useState(false);
 
+  const label = t("history.sortButton", { order: t(`history.orders.${sortOrder}`) });
+
   function selectOrder(order: SortOrder): void {
     setIsOpen(false);
     setSortOrder(order);
@@ -31,13 +33,12 @@ export default function SortMenu(): ReactNode {
     <>
       <Pressable
         role="button"
+        aria-label={label}
         onPress={() => setIsOpen(true)}
         className="min-h-11 flex-row items-center justify-center gap-1 rounded-full border border-border-strong bg-surface px-3 active:opacity-60"
       >
         <Icon name="swap-vertical" size={16} />
-        <AppText variant="smallLabel">
-          {t("history.sortButton", { order: t(`history.orders.${sortOrder}`) })}
-        </AppText>
+        <AppText variant="smallLabel">{label}</AppText>
       </Pressable>
       {isOpen && (
         <Dialog onDismiss={() => setIsOpen(false)}>
