@@ -10,6 +10,7 @@ type Props = {
   placeholder: string;
   text: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
   autoFocus?: boolean;
 };
 
@@ -17,6 +18,7 @@ export default function SearchField({
   placeholder,
   text,
   onChangeText,
+  onFocus,
   autoFocus,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -37,6 +39,7 @@ export default function SearchField({
         placeholder={placeholder}
         initialText={text}
         onChangeText={onChangeText}
+        onFocus={onFocus}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

@@ -2,16 +2,21 @@ import { normalizeSearchText } from "@/lib/text";
 
 import type { LunchRecord } from "./lunchRecord";
 
-// Records are immutable, so each is normalized once and not on every keystroke.
-const searchTextCache = new WeakMap<LunchRecord, string>();
+// Cannot be typed, so no word matches across two fields.
+const FIELD_SEPARATOR = "\u001F";
 
-function getSearchText(record: LunchRecord): string {
-  let searchText = searchTextCache.get(record);
-  if (searchText === undefined) {
-    searchText = [record.menu, record.shopName, record.note].map(normalizeSearchText).join("\n");
-    searchTextCache.set(record, searchText);
-  }
-  return searchText;
+// The diary is replaced and never mutated, so it is normalized once and not on every keystroke.
+const searchTextsByDiary = new WeakMap<LunchRecord[], string[]>();
+
+/** Calling this ahead of `searchRecords` takes the cost off the first keystroke. */
+export function prepareSearchTexts(records: LunchRecord[]): string[] {
+  const searchTexts =
+    searchTextsByDiary.get(records) ??
+    records.map(({ menu, shopName, note }) =>
+      normalizeSearchText([menu, shopName, note].join(FIELD_SEPARATOR)),
+    );
+  searchTextsByDiary.set(records, searchTexts);
+  return searchTexts;
 }
 
 /** The records whose menu, shop name or note contain every word of `query`. */
@@ -19,8 +24,6 @@ export function searchRecords(records: LunchRecord[], query: string): LunchRecor
   const words = query.split(/\s+/).map(normalizeSearchText).filter(Boolean);
   if (words.length === 0) return records;
 
-  return records.filter((record) => {
-    const searchText = getSearchText(record);
-    return words.every((word) => searchText.includes(word));
-  });
+  const searchTexts = prepareSearchTexts(records);
+  return records.filter((_, index) => words.every((word) => searchTexts[index]?.includes(word)));
 }

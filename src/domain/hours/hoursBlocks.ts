@@ -12,29 +12,31 @@ export type HoursBlock = {
   isQualified: boolean;
 };
 
-const TIME = "翌?\\d{1,2}:[0-5]\\d";
+const TIME = "翌?[0-2]?\\d:[0-5]\\d";
+const SEPARATOR = "[\\s、,・/:]";
 const MEAL_LABEL = "ランチ|ディナー|モーニング|ティータイム|カフェ|バー";
 
-const TOKEN_PATTERN = new RegExp(
-  [
-    `(?<start>${TIME}) ?[~-] ?(?<end>${TIME})`,
-    "(?<allDay>24時間営業)",
-    `(?<dayItem>${DAY_ITEM})`,
-    "\\((?<remark>(?:[^()]|\\([^()]*\\))*)\\)",
-    `${MEAL_LABEL}|[\\s、,・/:]+`,
-    "(?<unrecognized>.)",
-  ].join("|"),
-  "g",
-);
+/** The capture groups are, in order: start, end, all-day, day list, remark, unrecognized. */
+const TOKENS = [
+  `(${TIME}) ?[~-] ?(${TIME})`,
+  "(24時間営業)",
+  `((?:${DAY_ITEM}[、,・]?)+)`,
+  "\\(((?:[^()]|\\([^()]*\\))*)\\)",
+  MEAL_LABEL,
+  "(.)",
+];
+const TOKEN_PATTERN = new RegExp(`(?:${TOKENS.join("|")})${SEPARATOR}*`, "g");
 const LAST_ORDER_PATTERN = new RegExp(`^(?:料理|フード)?L\\.?O\\.? ?(${TIME})`);
 const QUALIFIER_PATTERN = /[休除曜祝]|のみ|平日|土日|ランチ/;
 
 /** A time earlier than `earliestMinute` is on the next day. */
 function parseTime(text: string, earliestMinute = 0): number {
-  const [hour = 0, minute = 0] = text.replace("翌", "").split(":").map(Number);
-  const minuteOfDay = hour * 60 + minute;
-  const isNextDay = text.startsWith("翌") || minuteOfDay < earliestMinute;
-  return isNextDay ? minuteOfDay + MINUTES_PER_DAY : minuteOfDay;
+  const hasNextDayMark = text.startsWith("翌");
+  const hour = Number(text.slice(hasNextDayMark ? 1 : 0, text.indexOf(":")));
+  const minuteOfDay = hour * 60 + Number(text.slice(-2));
+  return hasNextDayMark || minuteOfDay < earliestMinute
+    ? minuteOfDay + MINUTES_PER_DAY
+    : minuteOfDay;
 }
 
 function parseRange(start: string, end: string): LunchRange {
@@ -58,14 +60,14 @@ export function parseHoursBlocks(text: string): HoursBlock[] | null {
   let block = createBlock();
   const blocks = [block];
 
-  for (const token of text.matchAll(TOKEN_PATTERN)) {
-    const { start, end, allDay, dayItem, remark, unrecognized } = token.groups ?? {};
+  for (const token of text.trim().matchAll(TOKEN_PATTERN)) {
+    const [, start, end, allDay, dayList, remark, unrecognized] = token;
     if (unrecognized) return null;
-    if (dayItem && (block.ranges.length > 0 || block.isQualified)) {
+    if (dayList && (block.ranges.length > 0 || block.isQualified)) {
       block = createBlock();
       blocks.push(block);
     }
-    if (dayItem) block.days = [...(block.days ?? []), ...parseDayList(dayItem)];
+    if (dayList) block.days = [...(block.days ?? []), ...parseDayList(dayList)];
     if (start && end) block.ranges.push(parseRange(start, end));
     if (allDay) block.ranges.push(parseRange("0:00", "24:00"));
     if (remark) applyRemark(block, remark);

@@ -30,7 +30,7 @@ function getDaySchedule(
   if (dayBlocks.length === 0 || closedDays.closed.includes(day)) return "closed";
   if (closedDays.uncertain.includes(day)) return "unknown";
   if (dayBlocks.some((block) => block.isQualified)) return "unknown";
-  return dayBlocks.flatMap((block) => block.ranges).find(isLunchRange) ?? "none";
+  return dayBlocks.map((block) => block.ranges.find(isLunchRange)).find(Boolean) ?? "none";
 }
 
 function toDayLunch(schedule: DaySchedule): DayLunch {

@@ -1,7 +1,5 @@
-import { calculateDistanceM } from "@/domain/geo/distance";
 import type { Place } from "@/domain/geo/place";
 import type { Position } from "@/domain/geo/position";
-import { groupByKey } from "@/lib/arrays";
 
 import { buildPlaceIndex, findPlaces, type PlaceIndex } from "./placeIndex";
 import { buildPhoneticKey, buildWrittenKey, containsKanji, normalizePlaceText } from "./placeKeys";
@@ -9,7 +7,8 @@ import type { PlaceSearch } from "./placeSearch";
 
 const MAX_SUGGESTION_COUNT = 30;
 const MAX_QUERY_LENGTH = 100;
-const NEARBY_DISTANCE_M = 50_000;
+/** About 50 km. A box is precise enough here, and a short query has thousands of matches. */
+const NEARBY_DEGREES = 0.5;
 const STATION_SUFFIX_PATTERN = /(?:駅|えき|eki|sta(?:t|ti|tio|tion)?|stn)$/;
 const TOWN_AFFIX_PATTERN = /^(?:北海道|東京都|京都府|大阪府|.{2,3}県)|(?:city|ward|town|village)$/;
 
@@ -44,11 +43,10 @@ function runLookup(index: PlaceIndex, { text, matchType, kind }: Lookup): Place[
 
 function moveNearbyFirst(places: Place[], userPosition: Position | undefined): Place[] {
   if (!userPosition) return places;
-  const byIsNearby = groupByKey(
-    places,
-    (place) => calculateDistanceM(userPosition, place) <= NEARBY_DISTANCE_M,
-  );
-  return [...(byIsNearby.get(true) ?? []), ...(byIsNearby.get(false) ?? [])];
+  const isNearby = ({ lat, lng }: Place): boolean =>
+    Math.abs(lat - userPosition.lat) < NEARBY_DEGREES &&
+    Math.abs(lng - userPosition.lng) < NEARBY_DEGREES;
+  return places.filter(isNearby).concat(places.filter((place) => !isNearby(place)));
 }
 
 export function createBundledPlaceSearch(): PlaceSearch {

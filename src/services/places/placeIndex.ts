@@ -45,20 +45,21 @@ export function buildPlaceIndex(stationFile: PlaceFile, townFile: PlaceFile): Pl
   return { places: entries.map((entry) => entry.place), keyText, placeIndexByOffset };
 }
 
-/** The places whose key text contains any of `patterns`, in index order. */
+/** The places whose key text contains any of `patterns`, in index order, once per match. */
 export function findPlaces(
   { places, keyText, placeIndexByOffset }: PlaceIndex,
   patterns: string[],
 ): Place[] {
-  const placeIndexes = new Set<number>();
+  const placeIndexes: number[] = [];
   for (const pattern of patterns) {
     let offset = keyText.indexOf(pattern);
     while (offset !== -1) {
-      placeIndexes.add(placeIndexByOffset[offset] ?? 0);
+      placeIndexes.push(placeIndexByOffset[offset] ?? 0);
       offset = keyText.indexOf(pattern, offset + 1);
     }
   }
-  return Array.from(Uint16Array.from(placeIndexes).sort(), (index) => places[index]).filter(
-    (place) => place !== undefined,
-  );
+  return placeIndexes
+    .sort((first, second) => first - second)
+    .map((index) => places[index])
+    .filter((place) => place !== undefined);
 }

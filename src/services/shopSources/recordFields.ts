@@ -14,9 +14,10 @@ export function toOptionalSchema<Value>(schema: z.ZodType<Value>): z.ZodType<Val
 }
 
 /** Both providers send some numbers as strings. "" is missing, not zero. */
-export const numberSchema = z
-  .union([z.number(), requiredTextSchema.transform(Number)])
-  .pipe(z.number());
+export const numberSchema = z.preprocess(
+  (value) => (typeof value === "string" && value.trim() !== "" ? Number(value) : value),
+  z.number(),
+);
 
 export const latitudeSchema = numberSchema.pipe(z.number().min(-90).max(90));
 export const longitudeSchema = numberSchema.pipe(z.number().min(-180).max(180));

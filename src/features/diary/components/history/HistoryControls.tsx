@@ -2,8 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { prepareSearchTexts } from "@/domain/diary/searchRecords";
 import { useHasLargeText } from "@/hooks/useHasLargeText";
-import { useHistoryViewStore } from "@/providers/storeHooks";
+import { useDiaryStore, useHistoryViewStore } from "@/providers/storeHooks";
 import SearchField from "@/ui/SearchField";
 
 import MonthSummaryCard from "./MonthSummaryCard";
@@ -12,6 +13,7 @@ import SortMenu from "./SortMenu";
 export default function HistoryControls(): ReactNode {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
+  const records = useDiaryStore((state) => state.records);
   const query = useHistoryViewStore((state) => state.query);
   const setQuery = useHistoryViewStore((state) => state.setQuery);
   const addedRecordId = useHistoryViewStore((state) => state.addedRecordId);
@@ -27,6 +29,7 @@ export default function HistoryControls(): ReactNode {
             placeholder={t("history.searchPlaceholder")}
             text={query}
             onChangeText={setQuery}
+            onFocus={() => prepareSearchTexts(records)}
           />
         </View>
         <SortMenu />
