@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useLayoutEffect, useRef } from "react";
 import { View, type ViewProps } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -24,7 +24,21 @@ type Props = {
 export default function SwipeToRemove({ itemId, label, onRemove, children }: Props): ReactNode {
   const swipeableRef = useRef<SwipeableMethods>(null);
 
+  const swipedItemIdRef = useRef<string | null>(null);
+
+  // FlashList recycles this row for other items, which must not inherit its offset.
+  useLayoutEffect(() => {
+    if (swipedItemIdRef.current !== null) swipeableRef.current?.reset();
+    swipedItemIdRef.current = null;
+  }, [itemId]);
+
+  function recordSwipeStart(): void {
+    swipedItemIdRef.current = itemId;
+  }
+
   async function removeItem(): Promise<void> {
+    // The row may have been recycled while it was sliding out.
+    if (swipedItemIdRef.current !== itemId) return;
     await onRemove();
     swipeableRef.current?.close();
   }
@@ -44,13 +58,12 @@ export default function SwipeToRemove({ itemId, label, onRemove, children }: Pro
   }
 
   return (
-    // Without the key, a row that FlashList recycles would keep the previous item's offset.
     <Swipeable
-      key={itemId}
       ref={swipeableRef}
       rightThreshold={REMOVE_THRESHOLD}
       overshootRight={false}
       renderRightActions={renderBackground}
+      onSwipeableOpenStartDrag={recordSwipeStart}
       onSwipeableOpen={removeItem}
     >
       <View className="bg-background">

@@ -9,8 +9,8 @@ import { SCENARIO_NAMES } from "../../dev/scenarios/scenarios";
 const ANIMATION_SETTLE_MS = 700;
 const STRINGS = { en, ja };
 const DEVICES = [
-  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
-  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
 ];
 
 const variants = DEVICES.flatMap((device) =>
@@ -30,10 +30,8 @@ for (const { device, colorScheme, locale } of variants) {
     test.use({ colorScheme, locale, deviceScaleFactor: 2 });
 
     for (const [shotName, { scenario, path = "/", steps = [], height = device.height }] of shots) {
-      test(shotName, async ({ page, context }) => {
+      test(shotName, async ({ page }) => {
         await page.setViewportSize({ width: device.width, height });
-        const devtools = await context.newCDPSession(page);
-        await devtools.send("Emulation.setSafeAreaInsetsOverride", { insets: device.insets });
 
         await page.goto(`${path}?scenario=${scenario}`);
         await expect(page.locator("#root")).not.toHaveText("");

@@ -32,11 +32,11 @@ function RecordDivider({
 
 export default function RecordList(): ReactNode {
   const { t } = useTranslation();
-  const records = useDiaryStore((state) => state.records);
-  const sortOrder = useHistoryViewStore((state) => state.sortOrder);
-  // Deferred, so that typing never waits for a long diary to be filtered and laid out.
+  // Deferred, so that typing, sorting and saving respond before the list is rebuilt.
+  const records = useDeferredValue(useDiaryStore((state) => state.records));
+  const sortOrder = useDeferredValue(useHistoryViewStore((state) => state.sortOrder));
   const query = useDeferredValue(useHistoryViewStore((state) => state.query));
-  const addedRecordId = useHistoryViewStore((state) => state.addedRecordId);
+  const addedRecordId = useDeferredValue(useHistoryViewStore((state) => state.addedRecordId));
   const isFocused = useIsFocused();
   const [isLoaded, setIsLoaded] = useState(false);
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
