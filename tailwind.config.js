@@ -17,6 +17,7 @@ module.exports = {
   theme: {
     extend: {
       colors: Object.fromEntries(colorTokens.map((token) => [token, `var(--color-${token})`])),
+      screens: { narrow: { max: "359px" } },
       fontFamily: { sans: ["Figtree"] },
     },
   },

@@ -155,7 +155,8 @@ export const en = {
     backToPicks: "Top picks",
     noPicks: "No picks today: you've eaten at every shop here in the last two days, or hidden it.",
     nearby: "Nearby",
-    nearbySummary: "Nearest {{shopCount}} · up to {{distance}}",
+    nearbySummary_one: "1 shop · {{distance}}",
+    nearbySummary_other: "Nearest {{count}} · up to {{distance}}",
     emptyTitle: "No lunch spots within {{rangeM}} m",
     emptyMessage: "A slightly longer walk may turn some up.",
     emptyMessageAtMaxRange: "Try a station or town centre nearby.",
@@ -184,7 +185,7 @@ export const en = {
     failedMessage: "You can still use your current location.",
     details: "{{kind}} · {{prefectureRomaji}}",
     station: "Station",
-    town: "Town",
+    town: "City or town",
   },
   search: {
     title: "Search",
@@ -264,7 +265,7 @@ export const en = {
     restore: "Restore",
     restoreLabel: "Restore {{name}}",
     offer: "Not a fan of {{name}}?",
-    declineOffer: "Keep suggesting",
+    declineOffer: "No thanks",
     emptyTitle: "No hidden shops",
     emptyMessage:
       "Choose “Don't suggest this shop” on a shop's page to leave it out of your picks.",

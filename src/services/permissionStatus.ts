@@ -1,2 +1,2 @@
-/** "undetermined" means that the user has not been asked yet. */
+/** "undetermined" means that the system will still show its prompt. */
 export type PermissionStatus = "granted" | "denied" | "undetermined";

@@ -24,7 +24,9 @@ export default function Dialog({ onDismiss, children }: Props): ReactNode {
             onPress={onDismiss}
           />
           <View className="w-full max-w-sm shrink overflow-hidden rounded-2xl border border-border bg-surface">
-            <ScrollView bounces={false}>{children}</ScrollView>
+            <ScrollView bounces={false} className="grow-0">
+              {children}
+            </ScrollView>
           </View>
         </View>
       </FadeInView>

@@ -28,7 +28,8 @@ const STATE_EMOJI_NAMES = [
   "fork-and-knife-with-plate",
   "key",
   "magnifying-glass-tilted-left",
-  "map-of-japan",
+  "japanese-castle",
+  "world-map",
   "round-pushpin",
   "satellite-antenna",
 ];

@@ -106,7 +106,7 @@ function formatStationRomaji(name: string, reading: string): string {
       ([prefix]) => name.startsWith(prefix) && name.length >= prefix.length + 2,
     ) ?? [];
   const spacedReading =
-    prefixReading && reading.startsWith(prefixReading)
+    prefixReading && reading.startsWith(prefixReading) && !reading.includes(" ")
       ? reading.replace(prefixReading, "$& ")
       : reading;
   const words = spacedReading.replace("おんせん", " $&").split(" ").filter(Boolean);

@@ -63,8 +63,8 @@ export default function MapScreen(): ReactNode {
     }
     return (
       <Skeleton>
-        <View className="mx-4 h-24 rounded-2xl bg-surface-muted" />
-        <View className="m-4 flex-1 rounded-2xl bg-surface-muted" />
+        <View className="mx-4 h-24 rounded-2xl bg-border" />
+        <View className="m-4 flex-1 rounded-2xl bg-border" />
       </Skeleton>
     );
   }

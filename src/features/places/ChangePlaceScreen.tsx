@@ -91,7 +91,7 @@ export default function ChangePlaceScreen(): ReactNode {
               </>
             ) : (
               <StateView
-                illustration="map"
+                illustration="castle"
                 title={t("places.hintTitle")}
                 message={t("places.hintMessage")}
               />

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { useClockStore } from "@/providers/storeHooks";
 import { useLinks } from "@/providers/useLinks";
 import { useNearbyRefresh } from "@/providers/useNearbyRefresh";
 import { useNearbyShops } from "@/providers/useNearbyShops";
@@ -14,6 +15,7 @@ import TopSkeleton from "./components/TopSkeleton";
 
 export default function TopScreen(): ReactNode {
   const nearby = useNearbyShops();
+  const today = useClockStore((state) => state.today);
   const { isRefreshing, refreshNearby } = useNearbyRefresh();
   const { openLocationSettings } = useLinks();
 
@@ -35,6 +37,8 @@ export default function TopScreen(): ReactNode {
     if (list.shopViews.length > 0) {
       return (
         <NearbyShopList
+          // A new day starts at the top of the list and on the first page of picks.
+          key={today}
           list={list}
           notices={notices}
           isRefreshing={isRefreshing}

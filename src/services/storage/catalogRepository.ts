@@ -71,3 +71,15 @@ export async function insertMissingSnapshots(
     snapshots.filter(({ shop }) => !storedIds.has(shop.id)),
   );
 }
+
+/** Deletes the snapshots that no record or list entry refers to, under either source's id. */
+export async function deleteUnreferencedSnapshots(connection: SqlConnection): Promise<void> {
+  await connection.execAsync(
+    `DELETE FROM shop_snapshots
+     WHERE coalesce((SELECT canonical_id FROM shop_aliases WHERE alias_id = shop_id), shop_id) NOT IN (
+       SELECT coalesce(canonical_id, shop_id)
+       FROM (SELECT shop_id FROM lunch_records UNION SELECT shop_id FROM shop_list_entries)
+       LEFT JOIN shop_aliases ON alias_id = shop_id
+     )`,
+  );
+}

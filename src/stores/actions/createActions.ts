@@ -1,5 +1,6 @@
 import { logError } from "@/lib/logError";
 import type { Services } from "@/services/services";
+import { deleteUnreferencedSnapshots } from "@/services/storage/catalogRepository";
 import { migrateDatabase, NewerDatabaseError } from "@/services/storage/migrations";
 
 import { type BackupActions, createBackupActions } from "./backupActions";
@@ -39,6 +40,9 @@ export function createActions(services: Services, stores: Stores): Actions {
         ]);
         stores.startup.setState({ status: "ready" });
         void nearbyActions.updateNearby();
+        services.database
+          .runTask(deleteUnreferencedSnapshots)
+          .catch((error) => logError("Deleting unreferenced snapshots failed", error));
       } catch (error) {
         logError("Opening the database failed", error);
         const status = error instanceof NewerDatabaseError ? "databaseTooNew" : "databaseFailed";

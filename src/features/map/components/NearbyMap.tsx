@@ -23,7 +23,7 @@ import MapLegend from "./MapLegend";
 import { useLastFocusedValue } from "../hooks/useLastFocusedValue";
 
 /** The map opens on about this many pins, which is as many as fit without overlapping. */
-const FRAMED_SHOP_COUNT = 24;
+const FRAMED_SHOP_COUNT = 14;
 
 type Props = { MapView: ComponentType<MapViewProps>; list: NearbyList; onRetry: () => void };
 

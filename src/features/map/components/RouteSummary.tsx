@@ -19,7 +19,7 @@ export default function RouteSummary({ walk, originTitle, shopName }: Props): Re
 
   return (
     <View className="max-h-[55%] border-t border-border">
-      <ScrollView bounces={false} contentContainerClassName="gap-2 p-4">
+      <ScrollView bounces={false} className="grow-0" contentContainerClassName="gap-2 p-4">
         <View className="flex-row flex-wrap items-baseline gap-x-2.5">
           <AppText variant="shopTitle">{formatWalk(t, walk)}</AppText>
           {isWalkable(walk) && (

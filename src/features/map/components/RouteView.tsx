@@ -44,8 +44,8 @@ export default function RouteView({ origin, shop }: Props): ReactNode {
   if (!origin || route === "loading") {
     return (
       <Skeleton>
-        <View className="flex-1 bg-surface-muted" />
-        <View className="m-4 h-32 rounded-2xl bg-surface-muted" />
+        <View className="flex-1 bg-border" />
+        <View className="m-4 h-32 rounded-2xl bg-border" />
       </Skeleton>
     );
   }

@@ -26,7 +26,7 @@ function GenreCell({ genre, isSelected, onToggle }: CellProps): ReactNode {
       className={`flex-1 overflow-hidden rounded-2xl bg-surface active:opacity-60 ${isSelected ? "border-2 border-inverse" : "border border-border p-px"}`}
     >
       <View
-        className="grow items-center justify-center gap-1 px-0.5 py-2.5"
+        className="grow items-center justify-center gap-1 py-2.5"
         style={isSelected && getGenreTint(genre)}
       >
         <Illustration name={genre} size={42} />

@@ -17,20 +17,21 @@ export default function ReminderSection(): ReactNode {
   const permissionStatus = usePermissionStore((state) => state.notifications);
   const needsExactAlarms = usePermissionStore((state) => state.needsExactAlarms);
   const reportFailure = useFailureToast("reminder");
-  const isDenied = permissionStatus === "denied";
-  const isActive = reminderOn && permissionStatus === "granted";
+  // After one refusal Android can still prompt, so the status is "undetermined" and not "denied".
+  const isBlocked = permissionStatus !== "granted";
+  const isActive = reminderOn && !isBlocked;
 
   return (
     <RowGroup label={t("settings.reminderSection")}>
       <SwitchRow
-        icon={isDenied ? "notifications-off-outline" : "notifications-outline"}
+        icon={isBlocked ? "notifications-off-outline" : "notifications-outline"}
         label={t("settings.reminder")}
-        description={t(isDenied ? "settings.reminderDisabled" : "settings.reminderPreview")}
+        description={t(isBlocked ? "settings.reminderDisabled" : "settings.reminderPreview")}
         isOn={isActive}
-        isDisabled={isDenied}
+        isDisabled={permissionStatus === "denied"}
         onChange={(isOn) => updateReminder({ reminderOn: isOn }).catch(reportFailure)}
       />
-      {isDenied && (
+      {isBlocked && (
         <ActionRow
           icon="settings-outline"
           label={t("common.openSettings")}

@@ -64,7 +64,7 @@ export default function NearbyShopList({
       <View className="-mb-1.5 mt-2 px-4">
         <SectionHeading title={t("top.nearby")}>
           <AppText variant="small" color="foreground-muted">
-            {t("top.nearbySummary", { shopCount: shopViews.length, distance: farthestDistance })}
+            {t("top.nearbySummary", { count: shopViews.length, distance: farthestDistance })}
           </AppText>
         </SectionHeading>
       </View>

@@ -7,12 +7,12 @@ import Skeleton from "@/ui/Skeleton";
 export default function TopSkeleton(): ReactNode {
   return (
     <Skeleton>
-      <View className="mx-4 mb-3 mt-4 h-5 w-32 rounded bg-surface-muted" />
+      <View className="mx-4 mb-3 mt-4 h-5 w-32 rounded bg-border" />
       <View className="flex-row gap-3 pl-4">
-        <View className="h-[222px] w-3/4 rounded-2xl bg-surface-muted" />
-        <View className="h-[222px] w-3/4 rounded-2xl bg-surface-muted" />
+        <View className="h-[222px] w-3/4 rounded-2xl bg-border" />
+        <View className="h-[222px] w-3/4 rounded-2xl bg-border" />
       </View>
-      <View className="mx-4 mb-2 mt-5 h-5 w-20 rounded bg-surface-muted" />
+      <View className="mx-4 mb-2 mt-5 h-5 w-20 rounded bg-border" />
       <ShopRowPlaceholders />
     </Skeleton>
   );

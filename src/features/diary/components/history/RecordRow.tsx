@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native";
 
 import type { LunchRecord } from "@/domain/diary/lunchRecord";
 import { useHasLargeText } from "@/hooks/useHasLargeText";
-import { formatLunchDate } from "@/i18n/formatDates";
+import { formatCalendarDate, formatLunchDate } from "@/i18n/formatDates";
 import { formatYen } from "@/i18n/formatNumbers";
 import { openRecord } from "@/lib/navigation";
 import { useClockStore } from "@/providers/storeHooks";
@@ -18,9 +18,9 @@ import SwipeToRemove from "@/ui/SwipeToRemove";
 
 import { useRecordDeletion } from "../../hooks/useRecordDeletion";
 
-type Props = { record: LunchRecord };
+type Props = { record: LunchRecord; hasMonthHeading: boolean };
 
-export default function RecordRow({ record }: Props): ReactNode {
+export default function RecordRow({ record, hasMonthHeading }: Props): ReactNode {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const today = useClockStore((state) => state.today);
@@ -28,7 +28,9 @@ export default function RecordRow({ record }: Props): ReactNode {
   const reportFailure = useFailureToast("save");
 
   const { id, menu, shopName, rating, category } = record;
-  const dateText = formatLunchDate(t, record.date, today);
+  const dateText = hasMonthHeading
+    ? formatLunchDate(t, record.date, today)
+    : formatCalendarDate(t, record.date, "date");
   const priceText = record.price === null ? null : formatYen(record.price);
   const labelParts = [menu, shopName, priceText, t("record.stars", { count: rating }), dateText];
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import type { LunchRecord } from "@/domain/diary/lunchRecord";
 import { formatCalendarDate } from "@/i18n/formatDates";
@@ -10,19 +10,31 @@ import GenreTile from "@/ui/shop/GenreTile";
 import StarRating from "@/ui/StarRating";
 import { getGenreTint } from "@/ui/theme/genreStyles";
 
+const IMAGE_HEIGHT_RATIO = 0.22;
+const LONG_MENU_LENGTH = 24;
+
 type Props = { record: LunchRecord; onLoadEnd: () => void };
 
 /** The note is private, so the card never shows it. */
 export default function ShareCard({ record, onLoadEnd }: Props): ReactNode {
   const { t } = useTranslation();
+  const windowHeight = useWindowDimensions().height;
 
   return (
     <View
       className="m-4 items-center rounded-3xl px-6 pb-6 pt-8"
       style={getGenreTint(record.category)}
     >
-      <GenreTile genre={record.category} size={190} isCircle onLoadEnd={onLoadEnd} />
-      <AppText variant="shopTitle" className="mt-5 text-center">
+      <GenreTile
+        genre={record.category}
+        size={Math.round(windowHeight * IMAGE_HEIGHT_RATIO)}
+        isCircle
+        onLoadEnd={onLoadEnd}
+      />
+      <AppText
+        variant={record.menu.length > LONG_MENU_LENGTH ? "section" : "shopTitle"}
+        className="mt-5 text-center"
+      >
         {record.menu}
       </AppText>
       <AppText className="mb-3 mt-1.5 text-center">{record.shopName}</AppText>
