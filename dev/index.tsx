@@ -1,3 +1,5 @@
+// First, because in a browser NativeWind throws if its stylesheet arrives after its runtime.
+import "../global.css";
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 
