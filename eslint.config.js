@@ -93,6 +93,8 @@ module.exports = defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
     },
   },
+  // Each tool installs its own packages, and its own typecheck resolves them.
+  { files: ["tools/**"], rules: { "import/no-unresolved": "off" } },
   {
     files: ["**/*.js"],
     languageOptions: { globals: { __dirname: "readonly", __filename: "readonly" } },

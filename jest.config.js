@@ -1,5 +1,5 @@
 const SCRIPT_PATTERN = "\\.[jt]sx?$";
-const APP_SOURCE_PATTERN = `^${__dirname}/(app|src)/.+\\.tsx?$`;
+const APP_SOURCE_PATTERN = "^(?!.*/(node_modules|test)/).*\\.tsx?$";
 const SOURCE_ALIAS = { "^@/(.*)$": "<rootDir>/src/$1" };
 const LOGGING_SETUP_FILE = "<rootDir>/test/support/setupLogging.ts";
 const NATIVE_TEST_DIRECTORIES = ["acceptance", "features", "ui", "services/device"];

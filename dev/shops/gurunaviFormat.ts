@@ -16,13 +16,6 @@ const CATEGORIES: Record<Genre, { name: string; large: string; small: string }> 
   western: { name: "洋食屋", large: "RSFST13000", small: "RSFST13003" },
 };
 
-const CONDITION_FILTERS = [
-  ["no_smoking", "hasNonSmoking"],
-  ["e_money", "acceptsEmoney"],
-  ["card", "acceptsCard"],
-  ["wifi", "hasWifi"],
-] as const;
-
 const LATE_LUNCH_HOURS: StandInShop["hours"][] = ["daily", "allDay", "fromNoon"];
 
 function buildId(shop: StandInShop): string {
@@ -43,6 +36,12 @@ function buildAccess({ isSparse, number }: StandInShop): object {
 export const gurunaviFormat: WireFormat = {
   latitudeParameter: "latitude",
   longitudeParameter: "longitude",
+  conditionParameters: {
+    no_smoking: "hasNonSmoking",
+    e_money: "acceptsEmoney",
+    card: "acceptsCard",
+    wifi: "hasWifi",
+  },
   refusal: { status: 429, body: { error: [{ code: 429, message: "リクエスト回数上限超過" }] } },
   buildId,
 
@@ -51,11 +50,7 @@ export const gurunaviFormat: WireFormat = {
     return (
       (query.get("category_l") ?? large) === large &&
       (query.get("category_s") ?? small) === small &&
-      (query.get("late_lunch") !== "1" || LATE_LUNCH_HOURS.includes(shop.hours)) &&
-      CONDITION_FILTERS.every(
-        ([parameter, condition]) =>
-          query.get(parameter) !== "1" || shop.conditions.includes(condition),
-      )
+      (query.get("late_lunch") !== "1" || LATE_LUNCH_HOURS.includes(shop.hours))
     );
   },
 

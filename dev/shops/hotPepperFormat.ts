@@ -16,12 +16,6 @@ const GENRE_FIELDS: Record<Genre, { code: string; name: string; catch: string }>
   western: { code: "G005", name: "洋食", catch: "昔ながらの洋食" },
 };
 
-const CONDITION_FILTERS = [
-  ["non_smoking", "hasNonSmoking"],
-  ["card", "acceptsCard"],
-  ["wifi", "hasWifi"],
-] as const;
-
 function buildId(shop: StandInShop): string {
   return `J${String(shop.number).padStart(9, "0")}`;
 }
@@ -35,6 +29,7 @@ function buildBudget({ isSparse, lunchPrice }: StandInShop): object {
 export const hotPepperFormat: WireFormat = {
   latitudeParameter: "lat",
   longitudeParameter: "lng",
+  conditionParameters: { non_smoking: "hasNonSmoking", card: "acceptsCard", wifi: "hasWifi" },
   refusal: {
     status: 200,
     body: { results: { api_version: "1.30", error: [{ code: 2000, message: "認証エラー" }] } },
@@ -45,11 +40,7 @@ export const hotPepperFormat: WireFormat = {
     const genre = GENRE_FIELDS[shop.genre];
     return (
       (query.get("genre") ?? genre.code).includes(genre.code) &&
-      `${shop.name} ${genre.catch}`.includes(query.get("keyword") ?? "") &&
-      CONDITION_FILTERS.every(
-        ([parameter, condition]) =>
-          query.get(parameter) !== "1" || shop.conditions.includes(condition),
-      )
+      `${shop.name} ${genre.catch}`.includes(query.get("keyword") ?? "")
     );
   },
 

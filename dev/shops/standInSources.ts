@@ -79,7 +79,11 @@ export function createStandInServer(initialOptions: Partial<StandInOptions> = {}
         lng: Number(query.get(format.longitudeParameter)),
       };
 
+    const conditions = [...query.keys()].flatMap(
+      (parameter) => format.conditionParameters[parameter] ?? [],
+    );
     const records = options.shops
+      .filter((shop) => conditions.every((condition) => shop.conditions.includes(condition)))
       .filter((shop) => shop.sourceIds.includes(sourceId) && format.matchesQuery(shop, query))
       .filter((shop) => (ids ? ids.includes(format.buildId(shop)) : shop.distanceM <= rangeM))
       .sort((first, second) => first.distanceM - second.distanceM)

@@ -1,4 +1,5 @@
 import type { Position } from "@/domain/geo/position";
+import type { Condition } from "@/domain/shop/searchFilter";
 
 import type { StandInShop } from "./standInShop";
 
@@ -8,6 +9,8 @@ export type WireResponse = { status: number; body: unknown };
 export type WireFormat = {
   latitudeParameter: string;
   longitudeParameter: string;
+  /** The condition that each filter parameter selects. */
+  conditionParameters: Record<string, Condition>;
   refusal: WireResponse;
   buildId: (shop: StandInShop) => string;
   matchesQuery: (shop: StandInShop, query: URLSearchParams) => boolean;

@@ -105,6 +105,7 @@ export const en = {
   status: {
     openLastOrder: "Open · last order {{time}}",
     openUntil: "Open until {{time}}",
+    openUntilNextDay: "Open until {{time}} am",
     openAllDay: "Open 24 hours",
     opensLater: "Opens {{time}}",
     ended: "Lunch is over",

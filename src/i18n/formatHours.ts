@@ -16,7 +16,8 @@ const MIN_SPAN_DAY_COUNT = 3;
 function formatOpenStatus(t: TFunction, range: LunchRange): string {
   if (range.endMinute - range.startMinute >= MINUTES_PER_DAY) return t("status.openAllDay");
   if (range.lastOrderMinute === null || isAllDayRange(range)) {
-    return t("status.openUntil", { time: formatMinuteOfDay(range.endMinute) });
+    const key = range.endMinute > MINUTES_PER_DAY ? "status.openUntilNextDay" : "status.openUntil";
+    return t(key, { time: formatMinuteOfDay(range.endMinute) });
   }
   return t("status.openLastOrder", { time: formatMinuteOfDay(range.lastOrderMinute) });
 }

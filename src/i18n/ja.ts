@@ -114,6 +114,7 @@ export const ja: Strings = {
   status: {
     openLastOrder: "営業中 · L.O. {{time}}",
     openUntil: "営業中 · {{time}}まで",
+    openUntilNextDay: "営業中 · 翌{{time}}まで",
     openAllDay: "24時間営業",
     opensLater: "{{time}} 開店",
     ended: "本日のランチは終了",

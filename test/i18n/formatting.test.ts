@@ -70,7 +70,7 @@ test.each([
   [{ startMinute: 660, endMinute: 900, lastOrderMinute: 870 }, "Open · last order 14:30"],
   [{ startMinute: 660, endMinute: 900, lastOrderMinute: null }, "Open until 15:00"],
   [{ startMinute: 660, endMinute: 1320, lastOrderMinute: 1290 }, "Open until 22:00"],
-  [{ startMinute: 660, endMinute: 1560, lastOrderMinute: null }, "Open until 2:00"],
+  [{ startMinute: 660, endMinute: 1560, lastOrderMinute: null }, "Open until 2:00 am"],
   [{ startMinute: 0, endMinute: 1440, lastOrderMinute: null }, "Open 24 hours"],
 ])("describes the open range %j as %s", (range, expectedText) => {
   expect(formatLunchStatus(t, { kind: "open", range })).toBe(expectedText);

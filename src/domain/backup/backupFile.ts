@@ -9,8 +9,7 @@ import { isListedShopId } from "../shop/shopId";
 const BACKUP_FORMAT = "hirudoki-backup";
 const BACKUP_VERSION = 1;
 
-export const MAX_BACKUP_SIZE_MB = 50;
-export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * 1_000_000;
+export const MAX_BACKUP_SIZE_BYTES = 50_000_000;
 
 const timestampSchema = z.iso
   .datetime({ offset: true })

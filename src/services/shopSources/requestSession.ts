@@ -3,7 +3,7 @@ import type { SourceId } from "@/domain/shop/shop";
 import type { ShopSourceOptions } from "./shopSource";
 import { ShopSourceError } from "./shopSourceError";
 
-export const REQUEST_TIMEOUT_MS = 8000;
+const REQUEST_TIMEOUT_MS = 8000;
 
 export type QueryParameters = Record<string, string>;
 

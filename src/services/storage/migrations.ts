@@ -1,7 +1,7 @@
 import type { Database } from "./database";
 
 /** Script N takes the schema from version N to N + 1. Append only: never edit a released script. */
-export const MIGRATIONS = [
+const MIGRATIONS = [
   `CREATE TABLE preferences (
      key TEXT PRIMARY KEY,
      value_json TEXT NOT NULL

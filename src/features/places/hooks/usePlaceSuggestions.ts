@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 
 import type { Place } from "@/domain/geo/place";
 import { logError } from "@/lib/logError";
@@ -28,7 +28,7 @@ export function usePlaceSuggestions(text: string): PlaceSuggestions {
 
     let isLatest = true;
     findSuggestions().then(
-      (result) => isLatest && setSuggestions(result),
+      (result) => isLatest && startTransition(() => setSuggestions(result)),
       (error) => {
         logError("Searching places failed", error);
         if (isLatest) setSuggestions({ kind: "failed" });
