@@ -22,9 +22,17 @@ function compareNewestFirst(first: LunchRecord, second: LunchRecord): number {
   );
 }
 
+/** The diary is kept in this order, so usually there is nothing to copy or sort. */
+function sortNewestFirst(records: LunchRecord[]): LunchRecord[] {
+  const isSorted = records.every(
+    (record, index) => compareNewestFirst(record, records[index + 1] ?? record) <= 0,
+  );
+  return isSorted ? records : [...records].sort(compareNewestFirst);
+}
+
 /** Date and rating descend; price ascends with null last. Ties are newest first. */
 export function sortRecords(records: LunchRecord[], order: SortOrder): LunchRecord[] {
-  const newestFirst = [...records].sort(compareNewestFirst);
+  const newestFirst = sortNewestFirst(records);
   if (order === "date") return newestFirst;
 
   // A diary has few distinct keys, so sorting the groups is faster than sorting the records.

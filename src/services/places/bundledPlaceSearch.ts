@@ -1,8 +1,8 @@
 import type { Place } from "@/domain/geo/place";
 import type { Position } from "@/domain/geo/position";
 
-import { buildPlaceIndex, findPlaces, type PlaceIndex } from "./placeIndex";
-import { buildPhoneticKey, buildWrittenKey, containsKanji, normalizePlaceText } from "./placeKeys";
+import { buildPlaceIndex, type FindPlaces, type MatchType } from "./placeIndex";
+import { buildSearchKey, normalizePlaceText } from "./placeKeys";
 import type { PlaceSearch } from "./placeSearch";
 
 const MAX_SUGGESTION_COUNT = 30;
@@ -11,8 +11,6 @@ const MAX_QUERY_LENGTH = 100;
 const NEARBY_DEGREES = 0.5;
 const STATION_SUFFIX_PATTERN = /(?:駅|えき|eki|sta(?:t|ti|tio|tion)?|stn)$/;
 const TOWN_AFFIX_PATTERN = /^(?:北海道|東京都|京都府|大阪府|.{2,3}県)|(?:city|ward|town|village)$/;
-
-type MatchType = "exact" | "prefix" | "substring";
 
 type Lookup = { text: string; matchType: MatchType; kind?: Place["kind"] };
 
@@ -32,12 +30,9 @@ function listLookups(text: string): Lookup[] {
   return [toStemLookup(exact), exact, ...partial, ...partial.map(toStemLookup)];
 }
 
-function runLookup(index: PlaceIndex, { text, matchType, kind }: Lookup): Place[] {
-  const keys = new Set([buildWrittenKey(text), containsKanji(text) ? "" : buildPhoneticKey(text)]);
-  const patterns = [...keys]
-    .filter(Boolean)
-    .map((key) => ({ exact: ` ${key} `, prefix: ` ${key}`, substring: key })[matchType]);
-  const places = findPlaces(index, patterns);
+function runLookup(findPlaces: FindPlaces, { text, matchType, kind }: Lookup): Place[] {
+  const key = buildSearchKey(text);
+  const places = key === "" ? [] : findPlaces(key, matchType);
   return kind ? places.filter((place) => place.kind === kind) : places;
 }
 
@@ -50,9 +45,9 @@ function moveNearbyFirst(places: Place[], userPosition: Position | undefined): P
 }
 
 export function createBundledPlaceSearch(): PlaceSearch {
-  let index: PlaceIndex | null = null;
+  let index: FindPlaces | null = null;
 
-  function getIndex(): PlaceIndex {
+  function getIndex(): FindPlaces {
     // Required here and not imported, so that the data is not evaluated at launch.
     index ??= buildPlaceIndex(require("./data/stations.json"), require("./data/towns.json"));
     return index;

@@ -2,19 +2,13 @@ import type { Place } from "@/domain/geo/place";
 
 import type { PlaceFile } from "./placeData";
 
-type IndexEntry = { place: Place; keys: string; importance: number };
+export type MatchType = "exact" | "prefix" | "substring";
 
-/**
- * All keys are in one string, each between spaces, so that a query is a run of native `indexOf`
- * calls: " key " finds exact matches, " key" prefixes and "key" substrings.
- */
-export type PlaceIndex = {
-  /** Most important first, then by shorter name. */
-  places: Place[];
-  keyText: string;
-  /** For each character of `keyText`, the index of its place. */
-  placeIndexByOffset: Uint16Array;
-};
+/** Returns the matching places, most important first and then by shorter name. */
+export type FindPlaces = (key: string, matchType: MatchType) => Place[];
+
+/** In `keys`, every key stands between spaces. */
+type IndexEntry = { place: Place; keys: string; importance: number };
 
 function readEntries(kind: Place["kind"], file: PlaceFile): IndexEntry[] {
   return file.rows.map(
@@ -28,38 +22,30 @@ function readEntries(kind: Place["kind"], file: PlaceFile): IndexEntry[] {
   );
 }
 
-export function buildPlaceIndex(stationFile: PlaceFile, townFile: PlaceFile): PlaceIndex {
+/** Lists each entry once under the first character of each of its keys. */
+function groupByKeyInitial(entries: IndexEntry[]): Map<string, IndexEntry[]> {
+  const groups = new Map<string, IndexEntry[]>();
+  for (const entry of entries) {
+    for (const key of entry.keys.trim().split(" ")) {
+      const group = groups.get(key.charAt(0));
+      if (!group) groups.set(key.charAt(0), [entry]);
+      else if (group.at(-1) !== entry) group.push(entry);
+    }
+  }
+  return groups;
+}
+
+export function buildPlaceIndex(stationFile: PlaceFile, townFile: PlaceFile): FindPlaces {
   const entries = [...readEntries("station", stationFile), ...readEntries("town", townFile)].sort(
     (first, second) =>
       second.importance - first.importance || first.place.name.length - second.place.name.length,
   );
-  const keyText = entries.map((entry) => entry.keys).join("");
+  const entriesByInitial = groupByKeyInitial(entries);
 
-  const placeIndexByOffset = new Uint16Array(keyText.length);
-  let offset = 0;
-  entries.forEach(({ keys }, placeIndex) => {
-    placeIndexByOffset.fill(placeIndex, offset, offset + keys.length);
-    offset += keys.length;
-  });
-
-  return { places: entries.map((entry) => entry.place), keyText, placeIndexByOffset };
-}
-
-/** The places whose key text contains any of `patterns`, in index order, once per match. */
-export function findPlaces(
-  { places, keyText, placeIndexByOffset }: PlaceIndex,
-  patterns: string[],
-): Place[] {
-  const placeIndexes: number[] = [];
-  for (const pattern of patterns) {
-    let offset = keyText.indexOf(pattern);
-    while (offset !== -1) {
-      placeIndexes.push(placeIndexByOffset[offset] ?? 0);
-      offset = keyText.indexOf(pattern, offset + 1);
-    }
-  }
-  return placeIndexes
-    .sort((first, second) => first - second)
-    .map((index) => places[index])
-    .filter((place) => place !== undefined);
+  return (key, matchType) => {
+    const pattern = { exact: ` ${key} `, prefix: ` ${key}`, substring: key }[matchType];
+    const candidates =
+      matchType === "substring" ? entries : (entriesByInitial.get(key.charAt(0)) ?? []);
+    return candidates.filter((entry) => entry.keys.includes(pattern)).map((entry) => entry.place);
+  };
 }

@@ -51,3 +51,8 @@ export function buildPhoneticKey(text: string): string {
     romaji,
   );
 }
+
+/** Takes normalized text. Kanji is matched as written, and anything else by its sound. */
+export function buildSearchKey(text: string): string {
+  return containsKanji(text) ? buildWrittenKey(text) : buildPhoneticKey(text);
+}
