@@ -61,6 +61,7 @@ module.exports = defineConfig([
   {
     settings: { "import/resolver": { typescript: { project: "./tsconfig.json" } } },
     rules: {
+      curly: ["error", "multi-line"],
       eqeqeq: "error",
       // tsc checks both of these, without false reports on re-exported enums and CommonJS modules.
       "import/namespace": "off",

@@ -19,9 +19,9 @@ export function createPhoneHost(): Host {
         callback: () => listener(scenarioName),
         shouldCollapse: true,
       }));
-      if (isRunningInExpoGo())
+      if (isRunningInExpoGo()) {
         menuItems.forEach((item) => DevSettings.addMenuItem(item.name, item.callback));
-      else void registerDevMenuItems(menuItems);
+      } else void registerDevMenuItems(menuItems);
       listener("default");
     },
   };

@@ -88,13 +88,14 @@ export async function seedDatabase(
   await migrateDatabase(database);
   await database.runTask(async (connection) => {
     await writePreference(connection, "settings", settings);
-    if (recordCount)
+    if (recordCount) {
       await seedDiary(
         connection,
         entries.flatMap((entry) => entry.shops),
         recordCount,
         seedTime,
       );
+    }
     for (const entry of cachedOrigin ? entries : []) await writeCacheEntry(connection, entry);
     if (sql) await connection.execAsync(sql);
   });

@@ -81,8 +81,9 @@ export const gurunaviFormat: WireFormat = {
   }),
 
   buildPage(records, query) {
-    if (records.length === 0)
+    if (records.length === 0) {
       return { status: 404, body: { error: [{ code: 404, message: "該当する店舗がありません" }] } };
+    }
 
     const pageSize = Number(query.get("hit_per_page") ?? 10);
     const pageNumber = Number(query.get("offset_page") ?? 1);

@@ -73,11 +73,12 @@ export function createStandInServer(initialOptions: Partial<StandInOptions> = {}
 
     const ids = query.get("id")?.split(",");
     const rangeM = RANGES_M[Number(query.get("range")) - 1] ?? 0;
-    if (!ids)
+    if (!ids) {
       origin = {
         lat: Number(query.get(format.latitudeParameter)),
         lng: Number(query.get(format.longitudeParameter)),
       };
+    }
 
     const conditions = [...query.keys()].flatMap(
       (parameter) => format.conditionParameters[parameter] ?? [],

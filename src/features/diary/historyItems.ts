@@ -20,8 +20,9 @@ export function buildHistoryItems(
 
   for (const record of sortedRecords) {
     const groupKey = getGroupKey(record, sortOrder);
-    if (groupKey !== previousGroupKey)
+    if (groupKey !== previousGroupKey) {
       items.push({ kind: "heading", key: `heading:${groupKey}`, record });
+    }
     items.push({ kind: "record", key: record.id, record });
     previousGroupKey = groupKey;
   }

@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
@@ -25,6 +26,12 @@ export default function ChangePlaceScreen(): ReactNode {
   const selectCurrentLocation = useOriginStore((state) => state.selectCurrentLocation);
   const [text, setText] = useState("");
   const suggestions = usePlaceSuggestions(text);
+  const listRef = useRef<FlashListRef<Place>>(null);
+
+  function changeText(newText: string): void {
+    setText(newText);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   function choosePlace(place: Place): void {
     selectPlace(place);
@@ -39,6 +46,7 @@ export default function ChangePlaceScreen(): ReactNode {
   function renderPlaces(places: Place[]): ReactNode {
     return (
       <RowList
+        ref={listRef}
         data={places}
         keyExtractor={(place) => place.id}
         renderItem={({ item }) => <PlaceRow place={item} onPress={choosePlace} />}
@@ -109,7 +117,7 @@ export default function ChangePlaceScreen(): ReactNode {
           <SearchField
             placeholder={t("places.placeholder")}
             text={text}
-            onChangeText={setText}
+            onChangeText={changeText}
             autoFocus
           />
         </View>

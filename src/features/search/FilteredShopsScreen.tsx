@@ -24,7 +24,7 @@ export default function FilteredShopsScreen(): ReactNode {
   const { blocker, shopViews, rangeM, isComplete, failedSourceIds, retrySearch } = filteredShops;
 
   function renderContent(): ReactNode {
-    if (blocker)
+    if (blocker) {
       return (
         <LoadBlockerView
           blocker={blocker}
@@ -32,6 +32,7 @@ export default function FilteredShopsScreen(): ReactNode {
           onOpenLocationSettings={openLocationSettings}
         />
       );
+    }
     if (shopViews.length > 0) return <FilteredShopList {...filteredShops} />;
     if (!isComplete) {
       return (

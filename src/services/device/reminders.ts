@@ -110,8 +110,9 @@ export function createReminderScheduler(): ReminderScheduler {
     getPermissionStatus,
     async requestPermission() {
       await createChannel(text.channelName);
-      if ((await getPermissionStatus()) === "undetermined")
+      if ((await getPermissionStatus()) === "undetermined") {
         await Notifications.requestPermissionsAsync();
+      }
       return (await getPermissionStatus()) === "granted" ? "granted" : "denied";
     },
     needsExactAlarmPermission,

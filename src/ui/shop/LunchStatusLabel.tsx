@@ -25,8 +25,9 @@ export default function LunchStatusLabel({ status, isBadge = false }: Props): Re
   const tokens = getStatusTokens(status);
 
   if (label === null) return null;
-  if (isBadge)
+  if (isBadge) {
     return <Badge label={label} color={tokens.text} backgroundColor={colors[tokens.background]} />;
+  }
   return (
     <AppText variant="smallLabel" color={tokens.text}>
       {label}

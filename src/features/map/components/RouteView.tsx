@@ -29,7 +29,7 @@ export default function RouteView({ origin, shop }: Props): ReactNode {
   const originBlocker = useOriginBlocker();
   const route = useWalkingRoute(origin, shop);
 
-  if (isOffline)
+  if (isOffline) {
     return (
       <StateView
         illustration="antenna"
@@ -37,6 +37,7 @@ export default function RouteView({ origin, shop }: Props): ReactNode {
         message={t("route.offlineMessage")}
       />
     );
+  }
   if (originBlocker || route === "failed") {
     const title = t(originBlocker ? `blockers.${originBlocker}.title` : "route.failedTitle");
     return <StateView illustration="compass" title={title} message={t("route.failedMessage")} />;

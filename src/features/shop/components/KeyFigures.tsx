@@ -23,8 +23,9 @@ function buildWalkFigure(t: TFunction, walk: Walk): Figure {
 
 function buildBudgetFigure(t: TFunction, { avgBudget, dinnerBudget }: Shop): Figure {
   if (avgBudget !== null) return { value: formatYen(avgBudget), caption: t("detail.lunchBudget") };
-  if (dinnerBudget !== null)
+  if (dinnerBudget !== null) {
     return { value: formatYen(dinnerBudget), caption: t("detail.dinnerBudget") };
+  }
   return { value: t("common.notListed"), caption: t("detail.lunchBudget") };
 }
 

@@ -58,8 +58,9 @@ export default function RecordList(): ReactNode {
   }, [isFocused, isLoaded, addedRecordId, items]);
 
   function renderItem({ kind, record }: HistoryItem): ReactElement {
-    if (kind === "record")
+    if (kind === "record") {
       return <RecordRow record={record} hasMonthHeading={sortOrder === "date"} />;
+    }
     const heading =
       sortOrder === "date"
         ? formatCalendarDate(t, record.date, "month")
