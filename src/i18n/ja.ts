@@ -98,7 +98,7 @@ export const ja: Strings = {
   },
   origin: {
     current: "現在地",
-    lastKnown: "最後に取得した位置",
+    lastKnown: "前回の位置",
     earlier: "前回の現在地",
     place: "{{name}}",
     change: "場所を変更",
