@@ -6,7 +6,7 @@ import { getActiveSourceIds } from "@/services/shopSources/activeSources";
 import { useServices } from "./appContext";
 import { useSettingsStore } from "./storeHooks";
 
-/** The array keeps its identity until its content changes, so effects can depend on it. */
+/** `useShallow` is required because the selector builds a new array on every call. */
 export function useActiveSourceIds(): SourceId[] {
   const { shopSources } = useServices();
   return useSettingsStore(

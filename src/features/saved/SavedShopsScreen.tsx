@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { measureWalk } from "@/domain/geo/distance";
 import type { CatalogShop } from "@/domain/shop/shopCatalog";
@@ -20,7 +19,7 @@ import AppText from "@/ui/AppText";
 import RowList from "@/ui/RowList";
 import ScreenContainer from "@/ui/ScreenContainer";
 import ShopRow from "@/ui/shop/ShopRow";
-import SourceCredits from "@/ui/shop/SourceCredits";
+import SourceCreditsFooter from "@/ui/shop/SourceCreditsFooter";
 import StateView from "@/ui/StateView";
 import SwipeToRemove from "@/ui/SwipeToRemove";
 import TitleBar from "@/ui/TitleBar";
@@ -80,12 +79,10 @@ export default function SavedShopsScreen(): ReactNode {
             </AppText>
           }
           ListFooterComponent={
-            <View className="p-4">
-              <SourceCredits
-                sourceIds={savedShops.flatMap(({ sourceIds }) => sourceIds)}
-                onOpenUrl={openWebPage}
-              />
-            </View>
+            <SourceCreditsFooter
+              sourceIds={savedShops.flatMap(({ sourceIds }) => sourceIds)}
+              onOpenUrl={openWebPage}
+            />
           }
         />
       )}

@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { MAX_RANGE_M } from "@/domain/settings/settings";
-import { goBack, openTab } from "@/lib/navigation";
+import { goBack } from "@/lib/navigation";
 import { useLinks } from "@/providers/useLinks";
 import ScreenContainer from "@/ui/ScreenContainer";
 import LoadBlockerView from "@/ui/shop/LoadBlockerView";
 import ShopRowPlaceholders from "@/ui/shop/ShopRowPlaceholders";
 import SourceFailureNotice from "@/ui/shop/SourceFailureNotice";
+import { buildWidenRangeAction } from "@/ui/shop/widenRangeAction";
 import Skeleton from "@/ui/Skeleton";
 import StateView from "@/ui/StateView";
 import TitleBar from "@/ui/TitleBar";
@@ -42,14 +42,13 @@ export default function FilteredShopsScreen(): ReactNode {
       );
     }
 
-    const widenRange = { label: t("top.widenRange"), onPress: () => openTab("/settings") };
     return (
       <StateView
         illustration="plate"
         title={t("search.emptyTitle", { rangeM })}
         message={t("search.emptyMessage")}
         primaryAction={{ label: t("search.changeFilters"), onPress: goBack }}
-        secondaryAction={rangeM < MAX_RANGE_M ? widenRange : undefined}
+        secondaryAction={buildWidenRangeAction(t, rangeM)}
       />
     );
   }

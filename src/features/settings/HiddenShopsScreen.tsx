@@ -12,7 +12,7 @@ import AppText from "@/ui/AppText";
 import RowList from "@/ui/RowList";
 import ScreenContainer from "@/ui/ScreenContainer";
 import GenreTile from "@/ui/shop/GenreTile";
-import SourceCredits from "@/ui/shop/SourceCredits";
+import SourceCreditsFooter from "@/ui/shop/SourceCreditsFooter";
 import StateView from "@/ui/StateView";
 import TextButton from "@/ui/TextButton";
 import TitleBar from "@/ui/TitleBar";
@@ -67,12 +67,10 @@ export default function HiddenShopsScreen(): ReactNode {
           keyExtractor={({ shop }) => shop.id}
           renderItem={({ item }) => renderRow(item.shop)}
           ListFooterComponent={
-            <View className="p-4">
-              <SourceCredits
-                sourceIds={hiddenShops.flatMap(({ sourceIds }) => sourceIds)}
-                onOpenUrl={openWebPage}
-              />
-            </View>
+            <SourceCreditsFooter
+              sourceIds={hiddenShops.flatMap(({ sourceIds }) => sourceIds)}
+              onOpenUrl={openWebPage}
+            />
           }
         />
       )}

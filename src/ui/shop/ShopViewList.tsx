@@ -1,14 +1,13 @@
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
 import { type ReactNode, useRef } from "react";
-import { View } from "react-native";
 
 import type { TasteProfile } from "@/domain/recommendation/tasteProfile";
 import type { SourceId } from "@/domain/shop/shop";
 import type { ShopView } from "@/domain/shop/shopView";
 
 import ShopRow from "./ShopRow";
-import SourceCredits from "./SourceCredits";
+import SourceCreditsFooter from "./SourceCreditsFooter";
 import RowList from "../RowList";
 
 type Props = {
@@ -51,11 +50,7 @@ export default function ShopViewList({
       )}
       refreshControl={refreshControl}
       ListHeaderComponent={<>{children}</>}
-      ListFooterComponent={
-        <View className="p-4">
-          <SourceCredits sourceIds={sourceIds} onOpenUrl={onOpenUrl} />
-        </View>
-      }
+      ListFooterComponent={<SourceCreditsFooter sourceIds={sourceIds} onOpenUrl={onOpenUrl} />}
     />
   );
 }

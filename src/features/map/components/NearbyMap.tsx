@@ -5,9 +5,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 
 import { buildRegionAround } from "@/domain/geo/mapRegion";
 import type { MapViewHandle, MapViewProps } from "@/domain/geo/mapView";
-import { MAX_RANGE_M } from "@/domain/settings/settings";
 import { formatWalk } from "@/i18n/formatShop";
-import { openTab } from "@/lib/navigation";
 import { useNearbyStore } from "@/providers/storeHooks";
 import { useLinks } from "@/providers/useLinks";
 import type { NearbyList } from "@/providers/useNearbyShops";
@@ -17,6 +15,7 @@ import { buildOriginMarker, buildShopMarker } from "@/ui/map/mapMarkers";
 import NoticeBar from "@/ui/NoticeBar";
 import SourceCredits from "@/ui/shop/SourceCredits";
 import SourceFailureNotice from "@/ui/shop/SourceFailureNotice";
+import { buildWidenRangeAction } from "@/ui/shop/widenRangeAction";
 
 import MapCallout from "./MapCallout";
 import MapLegend from "./MapLegend";
@@ -48,7 +47,6 @@ export default function NearbyMap({ MapView, list, onRetry }: Props): ReactNode 
     accessibilityLabel: `${shop.name}, ${t(`genres.${shop.genre}.full`)}, ${formatWalk(t, walk)}`,
     onPress: () => setSelectedShopId(shop.id),
   }));
-  const widenRange = { label: t("top.widenRange"), onPress: () => openTab("/settings") };
 
   return (
     <View className="flex-1 bg-surface">
@@ -72,7 +70,7 @@ export default function NearbyMap({ MapView, list, onRetry }: Props): ReactNode 
             {shopViews.length === 0 && (
               <NoticeBar
                 message={t("top.emptyTitle", { rangeM })}
-                action={rangeM < MAX_RANGE_M ? widenRange : undefined}
+                action={buildWidenRangeAction(t, rangeM)}
               />
             )}
           </View>
